@@ -1,0 +1,71 @@
+import type { ExpoConfig } from 'expo/config';
+import identity from './config/identity.json';
+import palette from './config/palette.json';
+import { version } from './package.json';
+
+const APP_ID = 'app.familyscamsafety.planner';
+const isRelease = process.env.APP_VARIANT === 'release';
+
+const FONT_FOLDER = './node_modules/@expo-google-fonts/poppins';
+const fonts = [
+  { fontFamily: 'Poppins-Regular', path: `${FONT_FOLDER}/400Regular/Poppins_400Regular.ttf` },
+  { fontFamily: 'Poppins-Medium', path: `${FONT_FOLDER}/500Medium/Poppins_500Medium.ttf` },
+];
+
+// The template and the libraries ask for these; no feature uses them.
+const unusedPermissions = [
+  'android.permission.WRITE_CONTACTS',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.ACCESS_NETWORK_STATE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+const config: ExpoConfig = {
+  name: identity.shortName,
+  slug: 'family-scam-safety-planner',
+  scheme: identity.scheme,
+  version,
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      ITSAppUsesNonExemptEncryption: false,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: !isRelease },
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: palette.light.accent },
+    // A development build needs INTERNET to reach the bundler.
+    blockedPermissions: isRelease ? [...unusedPermissions, 'android.permission.INTERNET'] : unusedPermissions,
+  },
+  web: { name: identity.name, lang: 'en', output: 'single', favicon: './assets/logo.png' },
+  plugins: [
+    // Mods run in reverse order, so this has to come before expo-notifications to undo its entitlement.
+    './plugins/withNothingLeaving',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: palette.light.accent }],
+    ['expo-contacts', { contactsPermission: 'Lets you copy one name and number into your callback list. It stays on this phone.' }],
+    ['expo-local-authentication', { faceIDPermission: 'Lets you unlock your plan with Face ID.' }],
+    // The app is in English, and a mirrored layout would reorder the groups of a phone number.
+    ['expo-localization', { supportsRTL: false }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: fonts.map(({ path }) => path) },
+        android: { fonts: fonts.map(({ fontFamily, path }) => ({ fontFamily, fontDefinitions: [{ path, weight: 400 }] })) },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: palette.light.page, dark: { backgroundColor: palette.dark.page } },
+    ],
+  ],
+};
+
+export default config;

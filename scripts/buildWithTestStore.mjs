@@ -1,0 +1,3 @@
+import { exportApp } from './expo.mjs';
+
+exportApp('.scratch/with-test-store', { platform: 'web', testStore: true });

@@ -1,0 +1,24 @@
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Runs the Expo CLI with no account, no reporting and no need for a network. */
+export function expo(args, { env, cwd } = {}) {
+  const { status } = spawnSync(process.execPath, [CLI, ...args], {
+    cwd,
+    stdio: 'inherit',
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+  });
+  if (status) process.exit(status);
+}
+
+export function exportApp(folder, { platform = 'all', testStore = process.env.EXPO_PUBLIC_TEST_STORE === '1', cwd } = {}) {
+  // The Hermes compiler has no build for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const env = { APP_VARIANT: 'release', EXPO_PUBLIC_TEST_STORE: testStore ? '1' : '0' };
+  expo(['export', '--platform', platform, '--output-dir', folder, ...bytecode], { env, cwd });
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) expo(process.argv.slice(2));
