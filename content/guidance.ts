@@ -1,0 +1,51 @@
+export const DEFAULT_STEPS = {
+  pauseText: 'Hang up. Send nothing and agree to nothing. It is fine to hang up, even on family.',
+  verifyText:
+    'When you ring back, or if they ring again, ask for our phrase. Never say it first or give a hint. A familiar voice or number proves nothing.',
+  callbackText: 'Ring a number you saved, never one the caller gave you. No answer? Try the next person.',
+};
+
+export const STEP_ORDER = [
+  { field: 'pauseText', number: 1, title: 'Pause' },
+  { field: 'verifyText', number: 2, title: 'Verify' },
+  { field: 'callbackText', number: 3, title: 'Call back' },
+] as const;
+
+export const NEVER_DO_WORDING = {
+  SEND_MONEY: 'Never send money',
+  SHARE_CODE: 'Never share one-time codes',
+  HAND_CARD: 'Never hand a card to a courier',
+  SAFE_ACCOUNT: 'Never move money to a "safe account"',
+};
+
+export const END_THE_CALL = 'End the call first. Leaving this screen does not hang up.';
+
+export const BANK_AND_POLICE =
+  'Your bank and the police do not know your phrase, and never ask you to move money or hand over a card. Ring the number on your card.';
+
+export const EMERGENCY_LINE = 'In danger? Call your local emergency number';
+export const EMERGENCY_HINT = 'Open your Phone app and dial your emergency number';
+
+export const ALREADY_PAID_TITLE = 'Already paid or shared a code?';
+export const ALREADY_PAID_STEPS = [
+  'Ring your bank now, on the number on your card.',
+  'Pay nothing more.',
+  'Keep the messages.',
+  'Tell the police.',
+  'Distrust anyone who offers to get the money back.',
+];
+
+export const PHRASE_HINT = "Don't write your phrase here";
+
+export const DISCLAIMER =
+  'This app gives general safety guidance only. It does not identify callers or guarantee that anyone is genuine. It does not replace your bank, the police or emergency services.';
+
+export const PRIVACY_STATEMENT = [
+  'Your plan, contacts and practice stay on this device. There is no account, no advertising and no analytics, and nothing is uploaded.',
+  'The app never asks for your phrase. Agree it in person and keep it in your heads.',
+  'Nothing goes into your phone’s backup, so a new phone starts empty.',
+  'Only you can send anything out, by sharing an invitation or printing or sharing the fridge card.',
+];
+
+export const REMINDER_TEXT = 'One-minute scam practice';
+export const STORE_UNAVAILABLE = 'Store unavailable, try later';
