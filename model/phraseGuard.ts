@@ -1,0 +1,116 @@
+import { ADVICE_TOPICS, EVERYDAY_WORDS } from './adviceWords';
+import { INVISIBLE_MARKS } from './text';
+
+export const PHRASE_WARNING =
+  'This looks as if it gives away your phrase. Keep it out of the app. If you only meant advice, reword it: "If they get it wrong, hang up."';
+
+/** Names that can only mean the family's secret, with their common misspellings. */
+const PLAIN_NAME =
+  '(?:pass[ -]?)?(?:phrase|phraze|pharse|phrse|prhase|frase|fraze|prase)s?|pass[ -]?(?:word|code)s?|passwd|pwd?|' +
+  "(?:safe|safety|code|secret|magic|special|family|security|verification|check|key|watch)(?:'s)?[ -]?(?:words?|phrases?)|" +
+  '(?:our|family|safe|secret|code|pass) (?:phase|praise)';
+/** Names that often mean something else, so they count only when something is set against them. */
+const LOOSE_NAME = 'phase|secret|pin|(?:our|the|secret|family) (?:words?|code|answer|saying|signal)';
+const ANY_NAME = new RegExp(`\\b(?:(${PLAIN_NAME})|${LOOSE_NAME})(?![a-z])`, 'g');
+
+const SPELLED_OUT = new RegExp(
+  `(?:${['phraseis', 'passwordis'].map((words) => [...words].join(' ?')).join('|')})(?![a-z])|(?:phrase|password)is[a-z]{3}`
+);
+const COPULA =
+  '(?:is|are|was|were|(?:will|would|shall|should|must) be|(?:has|have) been|remains|stays|becomes|equals|reads|goes|[a-z]+ed to)';
+const POINTER = `(?:(?:it|that|which|this|ours|they)(?:'s|'re| ${COPULA})|${COPULA}|'s|namely|called|like|i\\.?e\\.?|e\\.?g\\.?)(?![a-z])`;
+const OPENING_QUOTE = `["']`;
+
+const IS_STATED = /^ is(?![a-z'])|^ ?=/;
+const IS_HINTED = /^\W*(?:it |which |that )?(?:(?:starts?|begins?|ends?|rhymes?) with|sounds like|(?:hint|clue) ?[:=-])/;
+const IS_QUOTED = new RegExp(`^(?:[^a-z0-9"'.?!]+${OPENING_QUOTE}|")\\s?[^\\s"'.,;:?!]`);
+const POINTS_TO = new RegExp(`^[^a-z0-9']*${POINTER}(.*)`);
+const POINTS_LATER = new RegExp(`^(?: [a-z0-9']+){1,7}?(?:[,:;]? ${POINTER}|:| ?=)(.*)`);
+const PUNCTUATED = /^ ?[^a-z0-9\s.!"']+(.*)/;
+const QUOTED_NEARBY = /^[^.?!"]{0,40}?\s["']([^"'.?!]+)["']/;
+const NAMED_BEFORE = /([^.?!,;:]*?)(?: is| was| will be| as| ?=| -|'s) (?:now |still )?(?:our|the|my|your)(?: [a-z']+){0,2} $/;
+const EXPECTED_REPLY =
+  /\b(?:(?:should|must|will|to|they|we) (?:say|answer|reply)(?: with)?|expect|we (?:chose|picked|use|agreed on))\b(.*)/g;
+
+const normalise = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(INVISIBLE_MARKS, '')
+    .replace(/[\u0300-\u036f]|\u200c|\u200d|[*_~]/g, '')
+    .toLowerCase()
+    .replace(/[‘’‚‛`′ʼ‹›]/g, "'")
+    .replace(/[“”„‟«»「」『』《》〈〉]|''/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ');
+
+const stemsOf = (word: string): string[] => {
+  const root = word.replace(/(?:'s|ing|ed|es|s)$/, '');
+  return [word, root, `${root}e`, root.replace(/(.)\1$/, '$1'), root.replace(/i$/, 'y')];
+};
+const isTopic = (word: string): boolean => stemsOf(word).some((stem) => ADVICE_TOPICS.has(stem));
+const isEveryday = (word: string): boolean =>
+  /^(?:\d{1,2}(?:st|nd|rd|th)?|20[2-9]\d|[a-z]{3,}[^lfao]ly|[a-z]+(?:ful|al)ly)$/.test(word) ||
+  isTopic(word) ||
+  stemsOf(word).some((stem) => EVERYDAY_WORDS.has(stem));
+
+const wordsOf = (text: string): string[] =>
+  text
+    .replace(ANY_NAME, 'it')
+    .split(/[^a-z0-9'\u00c0-\u1fff\u3040-\uffff]+/)
+    .map((word) => word.replace(/^'+|'+$/g, ''))
+    .filter(Boolean);
+
+/** The words up to the first stop, or the first joining word after something has been said. */
+const openingClause = (text: string): string[] =>
+  wordsOf(
+    text
+      .replace(/^[\s"'([{<>:;,=?-]+/, '')
+      .replace(/^[a-z]+ and (?:i|we)\b/, 'we')
+      .split(/[.,;:?!")\]]| - | (?:and|or|but|then|before|after|if|when|so|to|which)(?![a-z])/)[0] ?? ''
+  );
+
+/** Advice is made of a small stock of words; a secret is made of others. */
+function looksLikeSecret(words: string[]): boolean {
+  const unusual = words.filter((word) => !isEveryday(word)).length;
+  return words.some(isTopic) ? unusual * 2 > words.length : unusual > 0;
+}
+
+function revealsAfter(after: string, isPlainName: boolean, isHeading: boolean): boolean {
+  const pointedTo = POINTS_TO.exec(after)?.[1] ?? (isPlainName ? POINTS_LATER.exec(after)?.[1] : undefined);
+  if (pointedTo !== undefined && looksLikeSecret(openingClause(pointedTo))) return true;
+  const punctuated = PUNCTUATED.exec(after)?.[1];
+  if (punctuated !== undefined && looksLikeSecret(openingClause(punctuated))) return true;
+  if (!isPlainName) return false;
+
+  if (IS_STATED.test(after) || IS_HINTED.test(after) || IS_QUOTED.test(after)) return true;
+  if (looksLikeSecret(wordsOf(QUOTED_NEARBY.exec(after)?.[1] ?? ''))) return true;
+  // "Phrase: ..." labels a secret even when it is made of everyday words, unless what follows is plainly advice.
+  if (isHeading && punctuated !== undefined && /^ ?[:>-]/.test(after)) {
+    const labelled = wordsOf(punctuated.split(/[.?!]/)[0] ?? '');
+    return labelled.length > 0 && !labelled.some(isTopic);
+  }
+  const following = /^ ?[a-z0-9]/.test(after) ? openingClause(after) : [];
+  return looksLikeSecret(following.slice(0, 1)) && looksLikeSecret(following);
+}
+
+function revealsBefore(before: string): boolean {
+  const subject = NAMED_BEFORE.exec(before)?.[1] ?? '';
+  return /["']$/.test(subject) || looksLikeSecret(wordsOf(subject).slice(-3));
+}
+
+const REACH = 160;
+
+/** Whether a text seems to write the phrase down. It can only judge wording, so `false` proves nothing. */
+export function mayRevealPhrase(text: string): boolean {
+  const plain = normalise(text);
+  if (SPELLED_OUT.test(plain)) return true;
+  const names = [...plain.matchAll(ANY_NAME)];
+  const revealedAtName = names.some(({ 0: name, 1: plainName, index }) => {
+    const before = plain.slice(Math.max(0, index - REACH), index);
+    const isHeading = /(?:^|[.?!;] )\s?(?:(?:our|the|my|family|agreed|new|secret) )*$/.test(before);
+    const after = plain.slice(index + name.length, index + name.length + REACH);
+    return revealsAfter(after, plainName !== undefined, isHeading) || (plainName !== undefined && revealsBefore(before));
+  });
+  if (revealedAtName || !names.some(([, plainName]) => plainName)) return revealedAtName;
+  return [...plain.matchAll(EXPECTED_REPLY)].some(([, reply = '']) => looksLikeSecret(openingClause(reply)));
+}

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import bundled from '../content/scenarios.json';
+
+export const SCENARIO_TYPES = ['voice_clone', 'bank', 'courier'] as const;
+
+const words = v.pipe(v.string(), v.nonEmpty());
+
+const choiceSchema = v.strictObject({ text: words, safe: v.boolean(), feedback: words, points: v.picklist([0, 1]) });
+
+const stepSchema = v.strictObject({
+  id: words,
+  channel: v.picklist(['call', 'message', 'door']),
+  from: words,
+  prompt: words,
+  cue: words,
+  choices: v.pipe(v.array(choiceSchema), v.minLength(2), v.maxLength(3)),
+});
+
+export const scenarioSchema = v.strictObject({
+  id: words,
+  type: v.picklist(SCENARIO_TYPES),
+  title: words,
+  minutes: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  genuine: v.optional(v.literal(true)),
+  steps: v.pipe(v.array(stepSchema), v.minLength(3), v.maxLength(4)),
+  tips: v.pipe(v.array(words), v.minLength(2)),
+});
+
+export type Scenario = v.InferOutput<typeof scenarioSchema>;
+export type Step = v.InferOutput<typeof stepSchema>;
+export type Choice = v.InferOutput<typeof choiceSchema>;
+
+/** The tests check the file against the schema, so a phone does not have to. */
+export const SCENARIOS = bundled as Scenario[];
+
+export const findScenario = (id: string): Scenario | undefined => SCENARIOS.find((scenario) => scenario.id === id);
