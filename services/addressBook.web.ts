@@ -1,0 +1,3 @@
+import type { AddressBook } from './interfaces/AddressBook';
+
+export const addressBook: AddressBook = { pickOne: async () => 'needsPhone' };

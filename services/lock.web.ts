@@ -1,0 +1,3 @@
+import type { DeviceLock } from './interfaces/DeviceLock';
+
+export const lock: DeviceLock = { security: async () => 'needsPhone', authenticate: async () => false };

@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { REMINDER_TEXT } from '../content/guidance';
+import { splitClockTime } from '../model/reminder';
+import type { Permission, ReminderScheduler } from './interfaces/ReminderScheduler';
+
+// One fixed identifier, so that scheduling replaces and there can never be two.
+const IDENTIFIER = 'monthly-practice';
+
+const toPermission = ({ status }: Notifications.NotificationPermissionsStatus): Permission => (status === 'granted' ? 'granted' : 'denied');
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(IDENTIFIER, {
+    name: 'Monthly practice',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export const reminders: ReminderScheduler = {
+  isAvailable: true,
+
+  async schedule(dayOfMonth, time) {
+    // The library schedules without permission, and the reminder then never shows.
+    if ((await reminders.currentPermission()) === 'denied') throw new Error('Notifications are not allowed');
+    await createChannel();
+    return Notifications.scheduleNotificationAsync({
+      identifier: IDENTIFIER,
+      content: { title: REMINDER_TEXT },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.MONTHLY,
+        day: dayOfMonth,
+        ...splitClockTime(time),
+        channelId: IDENTIFIER,
+      },
+    });
+  },
+
+  async cancel(id = IDENTIFIER) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
+
+  async permission() {
+    // Android shows no prompt until a channel exists.
+    await createChannel();
+    return toPermission(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
+  },
+
+  currentPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+  onTap(listener) {
+    // Without a handler, a reminder that falls due while the app is open is dropped.
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+    });
+    const report = (response: Notifications.NotificationResponse | null): void => {
+      if (response?.notification.request.identifier !== IDENTIFIER) return;
+      Notifications.clearLastNotificationResponse();
+      listener();
+    };
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};
