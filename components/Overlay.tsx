@@ -1,0 +1,53 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { PaletteScope } from './PaletteScope';
+import { RevealContext } from './reveal';
+
+/** A modal floats above everything, so it has to be told when the lock covers the app. */
+export const CoveredContext = createContext(false);
+
+const PLACEMENTS = {
+  dialog: { outer: 'justify-center p-4', panel: 'max-w-dialog rounded-2xl' },
+  sheet: { outer: 'justify-end pt-6', panel: 'max-w-column rounded-t-2xl' },
+  tallSheet: { outer: 'pt-6', panel: 'max-w-column flex-1 rounded-t-2xl' },
+};
+
+interface Props {
+  title: string;
+  placement: keyof typeof PLACEMENTS;
+  /** For the back button and Escape. A tap outside does nothing, as it is too easily made by accident. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+const stayPut = (): void => {};
+
+export function Overlay({ title, placement, onClose, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isCovered = useContext(CoveredContext);
+  const { outer, panel } = PLACEMENTS[placement];
+  return (
+    <Modal visible={!isCovered} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
+      <PaletteScope className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" className="flex-1" style={{ paddingTop: insets.top }}>
+          <View className={`flex-1 items-center ${outer}`}>
+            <View
+              onAccessibilityEscape={onClose}
+              className={`w-full shrink bg-panel ${panel}`}
+              style={{ paddingBottom: placement === 'dialog' ? 0 : insets.bottom }}
+            >
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+                <AppText variant="heading" level={2}>
+                  {title}
+                </AppText>
+                <RevealContext value={stayPut}>{children}</RevealContext>
+              </ScrollView>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </PaletteScope>
+    </Modal>
+  );
+}

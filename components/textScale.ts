@@ -1,0 +1,1 @@
+export const textScale = (fontScale: number): number => fontScale;
