@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useAsk } from '../contexts/DialogContext';
+
+interface Guard {
+  active: boolean;
+  title: string;
+  message: string;
+  leaveLabel: string;
+  stayLabel: string;
+  onLeave?(): void;
+}
+
+/** Asks before the screen is left by any route. Gives a way to go back without being asked. */
+export function useLeaveGuard({ active, title, message, leaveLabel, stayLabel, onLeave }: Guard): () => void {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const isReleased = useRef(false);
+
+  usePreventRemove(active, async ({ data }) => {
+    if (!isReleased.current) {
+      if (!(await ask({ title, message, choices: [{ label: leaveLabel, value: true, look: 'danger' }], dismissLabel: stayLabel }))) return;
+      onLeave?.();
+    }
+    navigation.dispatch(data.action);
+  });
+
+  return () => {
+    if (isReleased.current) return;
+    isReleased.current = true;
+    navigation.goBack();
+  };
+}
