@@ -1,12 +1,8 @@
 import './global.css';
-import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
-import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppearanceProvider } from './contexts/AppearanceContext';
@@ -16,6 +12,7 @@ import { AppStack } from './navigation/AppStack';
 import { LockGate } from './navigation/LockGate';
 import { CrashScreen } from './screens/CrashScreen';
 import { addressBook } from './services/addressBook';
+import { loadFonts } from './services/fonts';
 import type { Device } from './services/interfaces/Device';
 import { lock } from './services/lock';
 import { noStore } from './services/noStore';
@@ -29,6 +26,7 @@ import { useAppSelector } from './store/hooks';
 import { loadHousehold } from './store/loading';
 
 void preventAutoHideAsync();
+const fontLoading = loadFonts();
 
 function launch(): { device: Device; store: ReturnType<typeof createAppStore> } {
   const billing = __DEV__ || process.env.EXPO_PUBLIC_TEST_STORE === '1' ? createTestStore() : noStore;
@@ -39,10 +37,10 @@ function launch(): { device: Device; store: ReturnType<typeof createAppStore> } 
 }
 
 function WhenReady({ children }: { children: ReactNode }): ReactNode {
-  // A built app carries the fonts and a browser swaps them in, so only Expo Go ever waits for them.
-  const [hasFonts, fontError] = useFonts({ 'Poppins-Regular': Poppins_400Regular, 'Poppins-Medium': Poppins_500Medium });
+  const [pendingFonts, setPendingFonts] = useState(fontLoading);
   const hasData = useAppSelector((state) => state.household.status !== 'loading');
-  const isReady = hasData && (hasFonts || fontError !== null || Platform.OS === 'web');
+  const isReady = hasData && !pendingFonts;
+  useEffect(() => void pendingFonts?.catch(console.warn).then(() => setPendingFonts(null)), [pendingFonts]);
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);

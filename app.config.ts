@@ -7,9 +7,11 @@ const APP_ID = 'app.familyscamsafety.planner';
 const isRelease = process.env.APP_VARIANT === 'release';
 
 const FONT_FOLDER = './node_modules/@expo-google-fonts/poppins';
+// Each family is its file's PostScript name, which is how iOS finds it.
 const fonts = [
   { fontFamily: 'Poppins-Regular', path: `${FONT_FOLDER}/400Regular/Poppins_400Regular.ttf` },
   { fontFamily: 'Poppins-Medium', path: `${FONT_FOLDER}/500Medium/Poppins_500Medium.ttf` },
+  { fontFamily: 'Ionicons', path: './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf' },
 ];
 
 // The template and the libraries ask for these; no feature uses them.

@@ -1,12 +1,10 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { CoveredContext } from './covered';
 import { PaletteScope } from './PaletteScope';
 import { RevealContext } from './reveal';
-
-/** A modal floats above everything, so it has to be told when the lock covers the app. */
-export const CoveredContext = createContext(false);
 
 const PLACEMENTS = {
   dialog: { outer: 'justify-center p-4', panel: 'max-w-dialog rounded-2xl' },

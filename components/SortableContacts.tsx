@@ -7,7 +7,7 @@ import type { TrustedContact } from '../model/records';
 import { ContactCard, type ContactCardProps } from './ContactCard';
 import { Icon } from './Icon';
 
-interface Props extends Pick<ContactCardProps, 'onEdit'> {
+export interface SortableContactsProps extends Pick<ContactCardProps, 'onEdit'> {
   contacts: TrustedContact[];
   /** Resolves false if the new order was not stored. */
   onMove(contact: TrustedContact, places: number): Promise<boolean>;
@@ -25,7 +25,7 @@ const handle = (
 
 const FIT_CONTENT = {};
 
-export function SortableContacts({ contacts, onEdit, onMove, scrollRef }: Props): ReactNode {
+export function SortableContacts({ contacts, onEdit, onMove, scrollRef }: SortableContactsProps): ReactNode {
   // The grid keeps a dragged order for itself, so it is made anew when that order was not stored.
   const [failedDrags, setFailedDrags] = useState(0);
   const scroller = useAnimatedRef<ScrollView>();

@@ -1,8 +1,11 @@
+import { cssInterop } from 'nativewind';
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { countCharacters, tidyText } from '../model/text';
 import { AppText } from './AppText';
 import { FieldFrame, type FieldFrameProps, inputBox } from './FieldFrame';
+
+cssInterop(TextInput, { className: 'style' });
 
 interface Props extends FieldFrameProps, Pick<TextInputProps, 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'onBlur'> {
   value: string;

@@ -13,12 +13,15 @@ export interface TitleBarProps {
 
 const LOGO_SIZE = { width: 40, height: 40 };
 
+let isFirstScreen = true;
+
 export function TitleBar({ title, onBack, action }: TitleBarProps): ReactNode {
   const heading = useRef<Text>(null);
   const isCramped = useIsCramped();
   // A phone moves its screen reader to a new screen; a browser has to be told.
   useEffect(() => {
-    if (Platform.OS === 'web') heading.current?.focus();
+    if (Platform.OS === 'web' && !isFirstScreen) heading.current?.focus();
+    isFirstScreen = false;
   }, []);
 
   return (

@@ -8,7 +8,7 @@ import { CallModeScreen } from '../screens/CallModeScreen';
 import { callLink } from './callLink';
 import { LaterScreen } from './later';
 import { MainRoute } from './MainRoute';
-import type { StackRoutes } from './routes';
+import { NO_STOCK_HEADER, type StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -23,7 +23,7 @@ export function AppStack(): ReactNode {
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={NO_STOCK_HEADER}>
         <Stack.Screen name="Main" component={MainRoute} />
         {/* No slide to wait for, and no swipe for a shaking hand to set off. */}
         <Stack.Screen name="CallMode" getComponent={() => CallModeScreen} options={{ animation: 'none', gestureEnabled: false }} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { CoveredContext } from '../components/Overlay';
+import { CoveredContext } from '../components/covered';
 import { useAppState } from '../hooks/useAppState';
 import { LockScreen } from '../screens/LockScreen';
 import { useAppDispatch, useAppSelector } from '../store/hooks';

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Platform, View } from 'react-native';
+import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
 import { HomeScreen } from '../screens/HomeScreen';
 import { StorageTroubleScreen } from '../screens/StorageTroubleScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -9,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { loadHistory } from '../store/loading';
 import { selectHasStarted } from '../store/selectors';
 import { LaterScreen, LaterUpkeep } from './later';
-import type { TabRoutes } from './routes';
+import { NO_STOCK_HEADER, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -22,16 +23,10 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
 /** Reads the history and loads the rest of the app, once the first screen has been drawn. */
 function AfterFirstScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const [isDrawn, setIsDrawn] = useState(false);
+  const isDrawn = useAfterFirstFrame();
   useEffect(() => {
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => {
-        void dispatch(loadHistory());
-        setIsDrawn(true);
-      });
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [dispatch]);
+    if (isDrawn) void dispatch(loadHistory());
+  }, [dispatch, isDrawn]);
   return isDrawn && <LaterUpkeep />;
 }
 
@@ -46,7 +41,7 @@ export function MainRoute(): ReactNode {
         <Tabs.Navigator
           tabBar={(props) => <TabBar {...props} />}
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-          screenOptions={{ headerShown: false }}
+          screenOptions={NO_STOCK_HEADER}
         >
           <Tabs.Screen name="Home" component={HomeScreen} />
           <Tabs.Screen name="Contacts" component={LaterScreen} />

@@ -17,6 +17,9 @@ export type StackRoutes = {
   AlreadyPaid: undefined;
 };
 
+/** Each screen draws its own title bar. Without `header`, the stock one is loaded even though it is not shown. */
+export const NO_STOCK_HEADER = { headerShown: false, header: (): null => null };
+
 // Types every screen's useNavigation() without the screen importing from this folder.
 declare global {
   namespace ReactNavigation {

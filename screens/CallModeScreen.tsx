@@ -13,6 +13,7 @@ import { StepList } from '../components/StepList';
 import { END_THE_CALL } from '../content/guidance';
 import { useDevice } from '../contexts/DeviceContext';
 import { useAsk } from '../contexts/DialogContext';
+import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
 import { useCallAttempts } from '../hooks/useCallAttempts';
 import { type CallOutcome, NEVER_DOS } from '../model/records';
 import { useAppSelector } from '../store/hooks';
@@ -25,6 +26,7 @@ const OUTCOMES: { label: string; value: CallOutcome | null }[] = [
   { label: 'Skip', value: null },
 ];
 
+const OTHERS_IN_SIGHT = 2;
 const WITHOUT_NUMBERS = 'Ring family on a number you already know. For your bank, use the number on your card.';
 
 export function CallModeScreen(): ReactNode {
@@ -36,6 +38,7 @@ export function CallModeScreen(): ReactNode {
   const contacts = useAppSelector(selectContacts);
   const isRead = useAppSelector((state) => state.household.status === 'ready');
   const { buttonFor, everyoneTried, finish } = useCallAttempts(contacts);
+  const isDrawn = useAfterFirstFrame();
   const firstButton = useRef<View>(null);
   const [first, ...others] = contacts;
 
@@ -67,13 +70,13 @@ export function CallModeScreen(): ReactNode {
         ) : (
           <Notice tone="caution" title={isRead ? 'No numbers saved yet' : 'Your numbers could not be read'} text={WITHOUT_NUMBERS} />
         )}
-        {others.map((contact) => (
+        {(isDrawn ? others : others.slice(0, OTHERS_IN_SIGHT)).map((contact) => (
           <DialButton key={contact.id} {...buttonFor(contact)} />
         ))}
         {everyoneTried && <Notice kind="news" tone="caution" text="No one answered? Send nothing. Wait a little, then try again." />}
       </View>
       {isCramped && finished}
-      <CallGuidance neverDo={plan?.neverDo ?? NEVER_DOS} />
+      {isDrawn && <CallGuidance neverDo={plan?.neverDo ?? NEVER_DOS} />}
     </Screen>
   );
 }

@@ -3,12 +3,13 @@ import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { ContactList } from '../components/ContactList';
 import { EmptyState } from '../components/EmptyState';
 import { NOT_SAVED, Notice } from '../components/Notice';
 import { useAnnouncement } from '../components/reveal';
 import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
-import { SortableContacts } from '../components/SortableContacts';
+import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
 import { LIST_IS_FULL, shouldSuggestBank } from '../model/contactList';
 import { LIMITS, type TrustedContact } from '../model/records';
 import { moveContact } from '../store/contacts';
@@ -21,6 +22,7 @@ export function ContactsScreen(): ReactNode {
   const contacts = useAppSelector(selectContacts);
   const scrollRef = useRef<ScrollView>(null);
   const [lastMove, setLastMove] = useState<{ saved: boolean; news: string }>();
+  const isDrawn = useAfterFirstFrame();
   const isFull = contacts.length >= LIMITS.contacts;
   useAnnouncement(lastMove?.saved && lastMove.news);
 
@@ -48,7 +50,7 @@ export function ContactsScreen(): ReactNode {
           {lastMove?.saved === false && <Notice key={lastMove.news} kind="answer" {...NOT_SAVED} />}
           <Section>
             {contacts.length > 1 && <AppText tone="muted">Put the person most likely to answer at the top.</AppText>}
-            <SortableContacts contacts={contacts} onEdit={edit} onMove={move} scrollRef={scrollRef} />
+            <ContactList isDrawn={isDrawn} contacts={contacts} onEdit={edit} onMove={move} scrollRef={scrollRef} />
           </Section>
           {!isFull && shouldSuggestBank(contacts) && (
             <Notice tone="accent" icon="card-outline" text="Add your bank too. Copy the number from the back of your card.">

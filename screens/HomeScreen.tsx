@@ -9,6 +9,7 @@ import { Screen } from '../components/Screen';
 import { Section } from '../components/Section';
 import { SuspiciousCallButton } from '../components/SuspiciousCallButton';
 import identity from '../config/identity.json';
+import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
 import { findGaps } from '../model/household';
 import { countOf } from '../model/text';
 import { useAppSelector } from '../store/hooks';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactNode {
   const plan = useAppSelector(selectPlan);
   const contacts = useAppSelector(selectContacts);
   const isCramped = useIsCramped();
+  const isDrawn = useAfterFirstFrame();
   const gaps = findGaps({ plan, contacts });
 
   const readiness = (
@@ -57,7 +59,7 @@ export function HomeScreen(): ReactNode {
           ))}
         </Section>
       )}
-      <HomeDetails />
+      {isDrawn && <HomeDetails />}
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { clearInitialURL, getLinkingURL, openSettings, openURL } from 'expo-linking';
-import { getLocales } from 'expo-localization';
 import type { Phone } from './interfaces/Device';
+import { language } from './language';
 
 // A missing buzz or wake lock is never worth interrupting someone for.
 const ignore = (): void => {};
@@ -10,8 +10,8 @@ const ignore = (): void => {};
 export const phone: Phone = {
   // No canOpenURL first: Android 11 and later answer false for tel: and then dial.
   dial: (digits) => openURL(`tel:${digits}`),
-  region: () => getLocales()[0].regionCode,
-  locale: () => getLocales()[0].languageTag,
+  region: () => language.region(),
+  locale: () => language.locale(),
   buzz(answer) {
     notificationAsync(answer === 'safe' ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning).catch(ignore);
   },

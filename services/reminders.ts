@@ -1,4 +1,19 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  addNotificationResponseReceivedListener,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissNotificationAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { REMINDER_TEXT } from '../content/guidance';
 import { splitClockTime } from '../model/reminder';
@@ -7,13 +22,13 @@ import type { Permission, ReminderScheduler } from './interfaces/ReminderSchedul
 // One fixed identifier, so that scheduling replaces and there can never be two.
 const IDENTIFIER = 'monthly-practice';
 
-const toPermission = ({ status }: Notifications.NotificationPermissionsStatus): Permission => (status === 'granted' ? 'granted' : 'denied');
+const toPermission = ({ status }: NotificationPermissionsStatus): Permission => (status === 'granted' ? 'granted' : 'denied');
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(IDENTIFIER, {
+  await setNotificationChannelAsync(IDENTIFIER, {
     name: 'Monthly practice',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
   });
 }
 
@@ -24,11 +39,11 @@ export const reminders: ReminderScheduler = {
     // The library schedules without permission, and the reminder then never shows.
     if ((await reminders.currentPermission()) === 'denied') throw new Error('Notifications are not allowed');
     await createChannel();
-    return Notifications.scheduleNotificationAsync({
+    return scheduleNotificationAsync({
       identifier: IDENTIFIER,
       content: { title: REMINDER_TEXT },
       trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.MONTHLY,
+        type: SchedulableTriggerInputTypes.MONTHLY,
         day: dayOfMonth,
         ...splitClockTime(time),
         channelId: IDENTIFIER,
@@ -37,30 +52,30 @@ export const reminders: ReminderScheduler = {
   },
 
   async cancel(id = IDENTIFIER) {
-    await Notifications.cancelScheduledNotificationAsync(id);
-    await Notifications.dismissNotificationAsync(id);
+    await cancelScheduledNotificationAsync(id);
+    await dismissNotificationAsync(id);
   },
 
   async permission() {
     // Android shows no prompt until a channel exists.
     await createChannel();
-    return toPermission(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
+    return toPermission(await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
   },
 
-  currentPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  currentPermission: async () => toPermission(await getPermissionsAsync()),
 
   onTap(listener) {
     // Without a handler, a reminder that falls due while the app is open is dropped.
-    Notifications.setNotificationHandler({
+    setNotificationHandler({
       handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
     });
-    const report = (response: Notifications.NotificationResponse | null): void => {
+    const report = (response: NotificationResponse | null): void => {
       if (response?.notification.request.identifier !== IDENTIFIER) return;
-      Notifications.clearLastNotificationResponse();
+      clearLastNotificationResponse();
       listener();
     };
-    report(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    report(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(report);
     return () => subscription.remove();
   },
 };
