@@ -6,7 +6,8 @@ textarea {
   field-sizing: content;
 }
 
-/* A screen's title takes focus only so that screen readers start there. */
-h1:focus {
+/* A screen's or dialog's title takes focus only so that screen readers start there. */
+h1:focus,
+h2:focus {
   outline: none;
 }

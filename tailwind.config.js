@@ -1,6 +1,8 @@
 const palette = require('./config/palette.json');
 
-const textSize = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+// NativeWind's default of 14 would draw text an eighth smaller on a phone than in a browser.
+const remInPoints = 16;
+const textSize = (...sizeAndLineHeight) => sizeAndLineHeight.map((points) => `${points / remInPoints}rem`);
 const spacingSteps = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 18, 20, 24, 28, 40];
 
 /** @type {import('tailwindcss').Config} */
@@ -8,6 +10,7 @@ module.exports = {
   content: ['./App.tsx', './{components,contexts,navigation,screens}/**/*.tsx'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  remInPoints,
   theme: {
     colors: {
       ...Object.fromEntries(Object.keys(palette.light).map((role) => [role, `var(--${role})`])),

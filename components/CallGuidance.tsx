@@ -14,7 +14,7 @@ function AlreadyPaidFold(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const view = useReveal(isOpen);
   return (
-    <View ref={view} className="rounded-2xl bg-panel">
+    <View ref={view} collapsable={false} className="rounded-2xl bg-panel">
       <Row
         title={ALREADY_PAID_TITLE}
         icon="help-buoy-outline"

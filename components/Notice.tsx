@@ -39,7 +39,7 @@ export function Notice({ tone, title, text, icon = TINTS[tone].icon, kind = 'sta
   const isCramped = useIsCramped();
   useAnnouncement(isLive && (title ? `${title}. ${text}` : text));
   return (
-    <View ref={view} className={`gap-3 rounded-xl p-4 ${TINTS[tone].box}`}>
+    <View ref={view} collapsable={false} className={`gap-3 rounded-xl p-4 ${TINTS[tone].box}`}>
       <View role={isLive ? 'alert' : undefined} className={isCramped ? 'gap-1' : 'flex-row gap-3'}>
         <Icon name={icon} tone={tone} size={26} />
         <View className={isCramped ? '' : 'flex-1'}>

@@ -37,7 +37,8 @@ export function Overlay({ title, placement, onClose, children }: Props): ReactNo
               style={{ paddingBottom: placement === 'dialog' ? 0 : insets.bottom }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
-                <AppText variant="heading" level={2}>
+                {/* It takes a browser's focus first, so that a repeated Enter cannot press Delete. */}
+                <AppText variant="heading" level={2} {...{ tabIndex: -1 }}>
                   {title}
                 </AppText>
                 <RevealContext value={stayPut}>{children}</RevealContext>

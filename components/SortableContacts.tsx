@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, type RefObject, useCallback, useLayoutEffect, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -29,7 +29,7 @@ export function SortableContacts({ contacts, onEdit, onMove, scrollRef }: Sortab
   // The grid keeps a dragged order for itself, so it is made anew when that order was not stored.
   const [failedDrags, setFailedDrags] = useState(0);
   const scroller = useAnimatedRef<ScrollView>();
-  useEffect(() => void scroller(scrollRef.current), [scroller, scrollRef]);
+  useLayoutEffect(() => void scroller(scrollRef.current), [scroller, scrollRef]);
 
   const count = contacts.length;
   const renderItem = useCallback(

@@ -4,16 +4,19 @@ import { safeMoveOf, shuffleChoices } from '../model/practice';
 import type { Choice, Step } from '../model/scenarios';
 import { AppText } from './AppText';
 import { Notice } from './Notice';
+import { useReveal } from './reveal';
 import { Section } from './Section';
 import { Tappable } from './Tappable';
 
 function Feedback({ step, chosen }: { step: Step; chosen: Choice }): ReactNode {
+  const verdict = useReveal(chosen);
   return (
     <View className="gap-3">
       <AppText tone="muted">You chose: {chosen.text}</AppText>
-      <Notice kind="answer" tone={chosen.safe ? 'safe' : 'risky'} title={chosen.safe ? 'Safe' : 'Risky'} text={chosen.feedback}>
+      <View ref={verdict} collapsable={false} className="gap-3">
+        <Notice kind="news" tone={chosen.safe ? 'safe' : 'risky'} title={chosen.safe ? 'Safe' : 'Risky'} text={chosen.feedback} />
         {!chosen.safe && <Notice kind="news" tone="safe" title="The safe move" text={safeMoveOf(step)} />}
-      </Notice>
+      </View>
     </View>
   );
 }

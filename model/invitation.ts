@@ -63,7 +63,7 @@ function readCopy(copy: string): SharedPlan | null {
     copy.slice(mark.index + mark[0].length, marks[at + 1]?.index)
   );
   const neverList = NEVER_LIST.exec(rest);
-  if (extra.trim() !== '' || (!neverList && new RegExp(`^${loosely(NEVER_HEADING)}`, 'im').test(rest))) return null;
+  if (extra.trim() !== '' || (!neverList && new RegExp(`${loosely(NEVER_HEADING)}\\s*[-•*]`, 'i').test(rest))) return null;
   const isListed = (rule: NeverDo): boolean => new RegExp(loosely(NEVER_DO_WORDING[rule]), 'i').test(neverList?.[1] ?? '');
   const texts = {
     householdLabel: unwrap(label),

@@ -98,6 +98,8 @@ export function readCallbackNumber(text: string, region: string | null): NumberR
     if (length === 'INVALID_LENGTH') return refuse('wrongLength');
     return refuse(length === 'TOO_LONG' || (!length && typed.length > 12) ? 'tooLong' : 'tooShort');
   }
+  // The library takes some leading digits for a carrier's prefix and drops them, which can turn a slip into another number.
+  if (number.carrierCode && (isInternational || !number.isValid())) return refuse('wrongLength');
   const slip = number.isValid() ? null : findSlip(number);
   if (slip) return refuse(slip);
 

@@ -6,37 +6,41 @@ export const PHRASE_WARNING =
 
 /** Names that can only mean the family's secret, with their common misspellings. */
 const PLAIN_NAME =
-  '(?:pass[ -]?)?(?:phrase|phraze|pharse|phrse|prhase|frase|fraze|prase)s?|pass[ -]?(?:word|code)s?|passwd|pwd?|' +
+  '(?:pass[ -]?)?(?:phrase|phraze|pharse|phrse|prhase|frase|fraze|prase)s?|pass[ -]?(?:word|code)s?|passwd|pwd?|p/w|' +
   "(?:safe|safety|code|secret|magic|special|family|security|verification|check|key|watch)(?:'s)?[ -]?(?:words?|phrases?)|" +
   '(?:our|family|safe|secret|code|pass) (?:phase|praise)';
 /** Names that often mean something else, so they count only when something is set against them. */
-const LOOSE_NAME = 'phase|secret|pin|(?:our|the|secret|family) (?:words?|code|answer|saying|signal)';
+const LOOSE_NAME = 'phase|secret|pin|(?:our|the|secret|family) (?:words?|code|answer|saying|signal)(?![ -]?(?:word|phrase))';
 const ANY_NAME = new RegExp(`\\b(?:(${PLAIN_NAME})|${LOOSE_NAME})(?![a-z])`, 'g');
 
 const SPELLED_OUT = new RegExp(
   `(?:${['phraseis', 'passwordis'].map((words) => [...words].join(' ?')).join('|')})(?![a-z])|(?:phrase|password)is[a-z]{3}`
 );
 const COPULA =
-  '(?:is|are|was|were|(?:will|would|shall|should|must) be|(?:has|have) been|remains|stays|becomes|equals|reads|goes|[a-z]+ed to)';
+  '(?:is|are|was|were|(?:will|would|shall|should|must) be|(?:has|have) (?:always )?been|remains|stays|becomes|equals|reads|goes|[a-z]+ed to)';
 const POINTER = `(?:(?:it|that|which|this|ours|they)(?:'s|'re| ${COPULA})|${COPULA}|'s|namely|called|like|i\\.?e\\.?|e\\.?g\\.?)(?![a-z])`;
 const OPENING_QUOTE = `["']`;
 
+const IS_HEADING = /(?:^|[.?!;] )\s?(?:(?:our|the|my|family|agreed|new|secret) )*$/;
+const IS_BEING_SET = /\b(?:chang|set|updat|switch)[a-z]* (?:[a-z]+ ){0,2}$/;
 const IS_STATED = /^ is(?![a-z'])|^ ?=/;
 const IS_HINTED = /^\W*(?:it |which |that )?(?:(?:starts?|begins?|ends?|rhymes?) with|sounds like|(?:hint|clue) ?[:=-])/;
 const IS_QUOTED = new RegExp(`^(?:[^a-z0-9"'.?!]+${OPENING_QUOTE}|")\\s?[^\\s"'.,;:?!]`);
 const POINTS_TO = new RegExp(`^[^a-z0-9']*${POINTER}(.*)`);
-const POINTS_LATER = new RegExp(`^(?: [a-z0-9']+){1,7}?(?:[,:;]? ${POINTER}|:| ?=)(.*)`);
-const PUNCTUATED = /^ ?[^a-z0-9\s.!"']+(.*)/;
+const POINTS_LATER = new RegExp(
+  `^(?: (?!(?:if|when|because|even|unless|until|and|but|so|then) )[a-z0-9']+){1,7}?(?:[,:;]? ${POINTER}|:| ?=)(.*)`
+);
+const PUNCTUATED = /^ ?(?:\.{2,}|[-,:;?=/\\|>()[\]{}<#+\u2022-\u2bff]+)(.*)/;
 const QUOTED_NEARBY = /^[^.?!"]{0,40}?\s["']([^"'.?!]+)["']/;
-const NAMED_BEFORE = /([^.?!,;:]*?)(?: is| was| will be| as| ?=| -|'s) (?:now |still )?(?:our|the|my|your)(?: [a-z']+){0,2} $/;
-const EXPECTED_REPLY =
-  /\b(?:(?:should|must|will|to|they|we) (?:say|answer|reply)(?: with)?|expect|we (?:chose|picked|use|agreed on))\b(.*)/g;
+const NAMED_BEFORE =
+  /([^.?!,;:]*?)(?:(?: is| was| will be| as| -|[,.]? that's|[,.] that is) (?:now |still )?(?:our|the|my|your)(?: [a-z']+){0,2} | ?= ?(?:our |the )?)$/;
+const EXPECTED_REPLY = /\b(?:say|(?:answer|reply)(?: with| ?:)|expect|we (?:chose|picked|use|agreed on))(?![a-z])(?=(.{0,80}))/g;
 
 const normalise = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(INVISIBLE_MARKS, '')
-    .replace(/[\u0300-\u036f]|\u200c|\u200d|[*_~]/g, '')
+    .replace(/[\u0300-\u036f]|\u200c|\u200d|\ufe0f|[*_~]/g, '')
     .toLowerCase()
     .replace(/[‘’‚‛`′ʼ‹›]/g, "'")
     .replace(/[“”„‟«»「」『』《》〈〉]|''/g, '"')
@@ -75,22 +79,31 @@ function looksLikeSecret(words: string[]): boolean {
   return words.some(isTopic) ? unusual * 2 > words.length : unusual > 0;
 }
 
-function revealsAfter(after: string, isPlainName: boolean, isHeading: boolean): boolean {
+/** For places where only a secret would normally stand, so that even everyday words count as one. */
+function isNotAdvice(text: string): boolean {
+  const words = wordsOf(text);
+  return words.length > 0 && !words.some(isTopic);
+}
+
+const opensWithSecret = (words: string[]): boolean => looksLikeSecret(words.slice(0, 1)) && looksLikeSecret(words);
+
+function revealsAfter(before: string, name: string, after: string, isPlainName: boolean): boolean {
+  const runOn = /^ ?[^\s!-/:-@]/.test(after) ? openingClause(IS_BEING_SET.test(before) ? after.replace(/^ to /, '') : after) : [];
   const pointedTo = POINTS_TO.exec(after)?.[1] ?? (isPlainName ? POINTS_LATER.exec(after)?.[1] : undefined);
   if (pointedTo !== undefined && looksLikeSecret(openingClause(pointedTo))) return true;
   const punctuated = PUNCTUATED.exec(after)?.[1];
-  if (punctuated !== undefined && looksLikeSecret(openingClause(punctuated))) return true;
-  if (!isPlainName) return false;
+  // A comma usually just carries the sentence on, so there the very next word has to be odd.
+  const isSecret = after.startsWith(',') ? opensWithSecret : looksLikeSecret;
+  if (punctuated !== undefined && isSecret(openingClause(punctuated))) return true;
+  if (!isPlainName) return /^ ?\d{4}/.test(after) || (name.endsWith('word') && opensWithSecret(runOn));
 
   if (IS_STATED.test(after) || IS_HINTED.test(after) || IS_QUOTED.test(after)) return true;
-  if (looksLikeSecret(wordsOf(QUOTED_NEARBY.exec(after)?.[1] ?? ''))) return true;
-  // "Phrase: ..." labels a secret even when it is made of everyday words, unless what follows is plainly advice.
-  if (isHeading && punctuated !== undefined && /^ ?[:>-]/.test(after)) {
-    const labelled = wordsOf(punctuated.split(/[.?!]/)[0] ?? '');
-    return labelled.length > 0 && !labelled.some(isTopic);
-  }
-  const following = /^ ?[a-z0-9]/.test(after) ? openingClause(after) : [];
-  return looksLikeSecret(following.slice(0, 1)) && looksLikeSecret(following);
+  if (isNotAdvice(QUOTED_NEARBY.exec(after)?.[1] ?? '') || opensWithSecret(runOn)) return true;
+  if (!IS_HEADING.test(before)) return false;
+  // A sentence that opens with the name is usually about its value.
+  const value = /^ ?[:>-]/.test(after) ? punctuated : /^[ ']/.test(after) && pointedTo;
+  if (!value) return /^[.!]/.test(after) && opensWithSecret(openingClause(after.slice(1)));
+  return isNotAdvice(value.split(/[.?!]/)[0] ?? '');
 }
 
 function revealsBefore(before: string): boolean {
@@ -107,10 +120,9 @@ export function mayRevealPhrase(text: string): boolean {
   const names = [...plain.matchAll(ANY_NAME)];
   const revealedAtName = names.some(({ 0: name, 1: plainName, index }) => {
     const before = plain.slice(Math.max(0, index - REACH), index);
-    const isHeading = /(?:^|[.?!;] )\s?(?:(?:our|the|my|family|agreed|new|secret) )*$/.test(before);
     const after = plain.slice(index + name.length, index + name.length + REACH);
-    return revealsAfter(after, plainName !== undefined, isHeading) || (plainName !== undefined && revealsBefore(before));
+    return revealsAfter(before, name, after, plainName !== undefined) || (plainName !== undefined && revealsBefore(before));
   });
   if (revealedAtName || !names.some(([, plainName]) => plainName)) return revealedAtName;
-  return [...plain.matchAll(EXPECTED_REPLY)].some(([, reply = '']) => looksLikeSecret(openingClause(reply)));
+  return [...plain.matchAll(EXPECTED_REPLY)].some(([, reply = '']) => opensWithSecret(openingClause(reply)));
 }

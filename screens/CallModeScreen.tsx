@@ -51,6 +51,8 @@ export function CallModeScreen(): ReactNode {
     });
     if (outcome === undefined) return;
     finish(outcome);
+    // Closed first, as the link may have opened it over a form that will ask before it is left.
+    navigation.goBack();
     navigation.dispatch(StackActions.popTo('Main', { screen: 'Home' }));
   }
 

@@ -29,6 +29,7 @@ export const catchDials = (page) =>
 const tap = (name) => (page) => page.getByRole('button', { name }).first().click();
 const tab = (name) => (page) => page.getByRole('tab', { name }).click();
 const type = (name, text) => (page) => page.getByRole('textbox', { name, exact: true }).fill(text);
+const relaunchWith = (fault) => (page) => fault(page).then(() => page.reload());
 const answer = (scenario, step, safe) => tap(scenario.steps[step].choices.find((choice) => choice.safe === safe).text);
 
 const [voice, , courier] = scenarios;
@@ -52,6 +53,8 @@ export const STOPS = {
   'home-not-ready': [empty],
   'home-after-call': [ready, callMode, tap('Finished'), tap('Suspected scam')],
   'home-damaged': [{ 'scam-planner/household': '{"format":1,"plan":' }],
+  unreadable: [ready, relaunchWith((page) => page.addInitScript(() => delete Storage.prototype.getItem))],
+  crash: [ready, relaunchWith((page) => page.route(/laterParts/, (route) => route.abort())), tab('Contacts')],
   'newer-format': [{ 'scam-planner/household': { format: 2 } }],
   'after-a-call': [ready, tap('Last call')],
   'call-mode': [ready, callMode],

@@ -1,0 +1,3 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({ test: { include: ['tests/**/*.unit.test.ts'], setupFiles: ['tests/support/seed.ts'], testTimeout: 60_000 } });
