@@ -29,7 +29,7 @@ export function Overlay({ title, placement, onClose, children }: Props): ReactNo
   return (
     <Modal visible={!isCovered} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
       <PaletteScope className="flex-1 bg-scrim">
-        <KeyboardAvoidingView behavior="padding" className="flex-1" style={{ paddingTop: insets.top }}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
           <View className={`flex-1 items-center ${outer}`}>
             <View
               onAccessibilityEscape={onClose}

@@ -39,7 +39,7 @@ function widthOf(character: string): number {
   if (/[ .,:;'!|ijlft]/.test(character)) return 0.33;
   if (/[mwMW@%&]/.test(character)) return 1;
   if (/[A-Z]/.test(character)) return 0.78;
-  if (character <= '~') return 0.6;
+  if (character <= '~') return 0.57;
   if (character < '\u0900') return 0.85;
   return /[\u0900-\u0dff\u3000-\ud7ff\uff00-\uffef]/.test(character) ? 1.05 : 1.3;
 }

@@ -92,7 +92,6 @@ export type NeverDo = (typeof NEVER_DOS)[number];
 export type Plan = v.InferOutput<typeof planSchema>;
 export type TrustedContact = v.InferOutput<typeof contactSchema>;
 export type ReminderSetting = v.InferOutput<typeof reminderSchema>;
-export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export type AppSettings = v.InferOutput<typeof settingsSchema>;
 export type PracticeSession = v.InferOutput<typeof sessionSchema>;
 export type CallLog = v.InferOutput<typeof callLogSchema>;

@@ -1,6 +1,8 @@
 /** Zero-width and direction marks that ride along in pasted text. The joiners stay: emoji and Persian need them. */
 export const INVISIBLE_MARKS = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+const CONTROL_CHARACTERS = /[^\t-\r -~\u0080-\uffff]/g;
+
 export const countCharacters = (text: string): number => [...text].length;
 
 /** Text as it is saved: the same whichever keyboard, clipboard or line ends it came from. */
@@ -8,6 +10,7 @@ export const tidyText = (text: string): string =>
   text
     .normalize('NFC')
     .replace(INVISIBLE_MARKS, '')
+    .replace(CONTROL_CHARACTERS, '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n\s*/g, '\n')

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { useIsCramped } from '../components/room';
@@ -34,6 +34,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                   key={name}
                   role="tab"
                   label={name}
+                  // VoiceOver has no word for this role.
+                  description={Platform.OS === 'ios' ? 'tab' : undefined}
                   aria-selected={isCurrent}
                   onPress={() => navigation.navigate(name)}
                   className={`grow items-center justify-center px-1 ${isCramped ? `min-h-12 basis-0 border-b-4 ${isCurrent ? 'border-active-tab' : 'border-transparent'}` : 'min-h-16 min-w-20'}`}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { GapButton } from '../components/GapButton';
@@ -10,6 +10,7 @@ import { Section } from '../components/Section';
 import { SuspiciousCallButton } from '../components/SuspiciousCallButton';
 import identity from '../config/identity.json';
 import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
+import { useAppState } from '../hooks/useAppState';
 import { findGaps } from '../model/household';
 import { countOf } from '../model/text';
 import { useAppSelector } from '../store/hooks';
@@ -29,6 +30,9 @@ export function HomeScreen(): ReactNode {
   const contacts = useAppSelector(selectContacts);
   const isCramped = useIsCramped();
   const isDrawn = useAfterFirstFrame();
+  const scrollRef = useRef<ScrollView>(null);
+  // Whoever opens the app again may have a caller on the line, so the big button is put back in view.
+  useAppState({ onReturn: () => scrollRef.current?.scrollTo({ y: 0, animated: false }) });
   const gaps = findGaps({ plan, contacts });
 
   const readiness = (
@@ -45,7 +49,7 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen title={isCramped ? 'Home' : identity.shortName} inTabs>
+    <Screen title={isCramped ? 'Home' : identity.shortName} inTabs scrollRef={scrollRef}>
       <View className="gap-3">
         {!isCramped && readiness}
         <SuspiciousCallButton onPress={() => navigation.navigate('CallMode')} />

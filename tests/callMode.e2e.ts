@@ -46,6 +46,19 @@ test('a double tap opens Call Mode and does nothing more, and dials once', async
   expect(await app.dialled()).toEqual(['tel:+447700900123']);
 });
 
+test('coming back to a Home left scrolled down puts the big button in view', async ({ app, page }) => {
+  await app.open();
+  await app.button('About').scrollIntoViewIfNeeded();
+  await expect(app.button(CALL_MODE)).not.toBeInViewport();
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await expect(app.button(CALL_MODE)).toBeInViewport(WHOLLY);
+});
+
 test('/call opens Call Mode and dials nothing', async ({ app, page, release }) => {
   await app.open(sampleHousehold(), `${release}/call`);
   await expect(app.button('Call Anna')).toBeVisible();

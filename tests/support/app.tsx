@@ -10,7 +10,7 @@ import { createMemoryStorage } from '../standIns/memoryStorage';
 const household = formatOne['scam-planner/household'];
 const startingWith = (name) => (typeof name === 'string' ? new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}(,|$)`) : name);
 
-export const MINUTE = 60_000;
+const MINUTE = 60_000;
 export const PLAN = household.plan;
 export const [AUNT, BANK] = household.contacts;
 export const SAM = {
