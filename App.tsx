@@ -1,6 +1,5 @@
 import './global.css';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,7 +11,6 @@ import { AppStack } from './navigation/AppStack';
 import { LockGate } from './navigation/LockGate';
 import { CrashScreen } from './screens/CrashScreen';
 import { addressBook } from './services/addressBook';
-import { loadFonts } from './services/fonts';
 import type { Device } from './services/interfaces/Device';
 import { lock } from './services/lock';
 import { noStore } from './services/noStore';
@@ -20,13 +18,13 @@ import { phone } from './services/phone';
 import { printer } from './services/printer';
 import { reminders } from './services/reminders';
 import { shareText } from './services/shareText';
+import { beginStartup, endStartup } from './services/startup';
 import { createTestStore } from './services/testStore';
 import { createAppStore } from './store/appStore';
 import { useAppSelector } from './store/hooks';
 import { loadHousehold } from './store/loading';
 
-void preventAutoHideAsync();
-const fontLoading = loadFonts();
+const fontLoading = beginStartup();
 
 function launch(): { device: Device; store: ReturnType<typeof createAppStore> } {
   const billing = __DEV__ || process.env.EXPO_PUBLIC_TEST_STORE === '1' ? createTestStore() : noStore;
@@ -42,7 +40,7 @@ function WhenReady({ children }: { children: ReactNode }): ReactNode {
   const isReady = hasData && !pendingFonts;
   useEffect(() => void pendingFonts?.catch(console.warn).then(() => setPendingFonts(null)), [pendingFonts]);
   useEffect(() => {
-    if (isReady) hideSplash();
+    if (isReady) endStartup();
   }, [isReady]);
   return isReady && children;
 }

@@ -1,5 +1,10 @@
+const trimExports = require('./config/trimExports');
+
 module.exports = (api) => ({
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-  // Jest runs CommonJS, which has no import().
-  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+  plugins: [
+    // Jest runs CommonJS, which has no import().
+    api.env('test') && '@babel/plugin-transform-dynamic-import',
+    api.env('production') && trimExports.plugin,
+  ].filter(Boolean),
 });

@@ -1,5 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { usedNames } = require('./config/trimExports');
 const unusedModules = require('./config/unusedModules');
 const { remInPoints } = require('./tailwind.config');
 
@@ -8,8 +9,8 @@ const config = getDefaultConfig(__dirname);
 // A named import runs when it is first used, so that Home does not wait for the printer or the address book.
 config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } });
 
-// The flag is inlined into cached output. Without this, a release could inherit the test store from an earlier build.
-config.cacheVersion = `test-store-${process.env.EXPO_PUBLIC_TEST_STORE}`;
+// Both shape cached output. Without this, a release could inherit the test store from an earlier build.
+config.cacheVersion = [process.env.EXPO_PUBLIC_TEST_STORE, ...usedNames].join();
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolved = context.resolveRequest(context, name, platform);

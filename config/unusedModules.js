@@ -15,6 +15,8 @@ module.exports = [
   /libphonenumber-js\/es6\/(AsYouType|PhoneNumberMatcher|(find|search)PhoneNumbersInText|legacy\/|formatIncomplete)/,
   // Push tokens and the code that would upload them.
   /expo-notifications\/build\/(DevicePushTokenAutoRegistration|getExpoPushTokenAsync|topicSubscription)/,
+  // NativeWind's own dark mode, which in a browser brings in all of react-native-web.
+  /react-native-css-interop\/dist\/runtime\/web\/(color-scheme|stylesheet|useColorScheme)/,
   // Animated lists, which a phone loads only on demand but react-native-web loads with everything else.
   /react-native-web\/dist\/vendor\/react-native\/Animated\/components\/Animated(Flat|Section)List/,
 ];

@@ -5,6 +5,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { useIsCramped } from '../components/room';
 import { Tappable } from '../components/Tappable';
+import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
 
 const ROWS = [
   [
@@ -21,6 +22,8 @@ const ROWS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const current = state.routes[state.index]?.name;
   const isCramped = useIsCramped();
+  // One frame later than the suspicious-call button, which nothing should hold up.
+  if (!useAfterFirstFrame()) return null;
   return (
     <View role="navigation" className="border-t border-rule bg-panel" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-column flex-row flex-wrap self-center">

@@ -1,7 +1,7 @@
 import { FONT_FILES } from '../config/fontFiles';
 
-/** A browser redraws when a font arrives, so there is nothing to wait for. */
-export function loadFonts(): null {
+/** A browser has no splash, and redraws when a font arrives, so there is nothing to wait for. */
+export function beginStartup(): null {
   for (const [family, url] of Object.entries(FONT_FILES)) {
     const face = new FontFace(family, `url(${url})`, { display: family === 'Ionicons' ? 'block' : 'swap' });
     document.fonts.add(face);
@@ -9,3 +9,5 @@ export function loadFonts(): null {
   }
   return null;
 }
+
+export const endStartup = (): void => {};
