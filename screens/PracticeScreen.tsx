@@ -1,30 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { ScenarioCard } from '../components/ScenarioCard';
 import { Screen } from '../components/Screen';
-import { Card, Section } from '../components/Section';
-import { canResume } from '../model/practice';
-import { findScenario, SCENARIO_TYPES, SCENARIOS } from '../model/scenarios';
-import { suggestScenario } from '../model/suggestion';
+import { Section } from '../components/Section';
+import { useAfterFirstFrame } from '../hooks/useAfterFirstFrame';
+import { SCENARIO_TYPES, SCENARIOS } from '../model/scenarios';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { loadHistory } from '../store/loading';
-import { selectOpenSession, selectSummary } from '../store/selectors';
+import { selectSummary } from '../store/selectors';
+import { NextPractice } from './parts/NextPractice';
 
 const TYPE_TITLES = { voice_clone: 'Voice clone', bank: 'Bank impersonation', courier: 'Courier fraud' };
-const REASONS = { new: 'One you have not tried', weakest: 'Your lowest score so far', oldest: 'The one you did longest ago' };
 
 export function PracticeScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { standings } = useAppSelector(selectSummary);
   const status = useAppSelector((state) => state.history.status);
-  const open = useAppSelector(selectOpenSession);
-  const resumable = open && canResume(open, new Date()) ? findScenario(open.scenarioId) : undefined;
-  const suggestion = suggestScenario(standings);
-  const featured = resumable ?? suggestion.scenario;
+  const isDrawn = useAfterFirstFrame();
   const play = (scenarioId: string): void => navigation.navigate('Player', { scenarioId });
 
   return (
@@ -37,16 +32,8 @@ export function PracticeScreen(): ReactNode {
           <Button label="Retry" look="plain" onPress={() => dispatch(loadHistory())} />
         </Notice>
       )}
-      <Section title={resumable ? 'Where you left off' : 'Suggested for you'}>
-        <Card className="border-2 border-accent">
-          <AppText variant="title">{featured.title}</AppText>
-          <AppText tone="muted">
-            {open && resumable ? `Step ${open.stepIndex + 1} of ${open.maxScore}` : REASONS[suggestion.because]}
-          </AppText>
-          <Button label={resumable ? 'Resume' : 'Start practice'} icon="play" onPress={() => play(featured.id)} />
-        </Card>
-      </Section>
-      {SCENARIO_TYPES.map((type) => (
+      <NextPractice onPlay={play} />
+      {SCENARIO_TYPES.slice(0, isDrawn ? undefined : 1).map((type) => (
         <Section key={type} title={TYPE_TITLES[type]}>
           {SCENARIOS.filter((scenario) => scenario.type === type).map((scenario) => (
             <ScenarioCard key={scenario.id} scenario={scenario} standing={standings[scenario.id]} onPress={() => play(scenario.id)} />

@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { summarise } from '../model/history';
-import type { AppSettings, Plan, PracticeSession, ReminderSetting, TrustedContact } from '../model/records';
+import type { AppSettings, Plan, PracticeSession, ReminderSetting, Summary, TrustedContact } from '../model/records';
 import type { RootState } from './appStore';
 
 export const selectPlan = (state: RootState): Plan | null => state.household.value.plan;
@@ -16,7 +16,11 @@ export function selectKit({ household, visit }: RootState): 'locked' | 'pending'
   return visit.purchasePending ? 'pending' : 'locked';
 }
 
-export const selectSummary = createSelector([(state: RootState) => state.history.value], (history) => summarise(history.earlier, history));
+/** Stays the same object until it changes, so that each answer does not redraw the screens behind the player. */
+export const selectSummary = createSelector([(state: RootState) => state.history.value], (history) => summarise(history.earlier, history), {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: (one: Summary, other: Summary) => JSON.stringify(one) === JSON.stringify(other) },
+});
 
 export const selectOpenSession = (state: RootState): PracticeSession | undefined =>
   state.history.value.sessions.find((session) => session.state === 'in_progress');

@@ -44,6 +44,7 @@ test('each launch arms one reminder and shows a fresh date, until permission is 
 
   handset.notifications.permission = 'denied';
   await goAway(1);
+  sees('Off, as notifications are not allowed');
   await tap('Reminders');
   expect(control('Monthly reminder', 'switch')).not.toBeChecked();
   sees(/turn on in settings/);

@@ -24,6 +24,7 @@ function Glance(): ReactNode {
   // Home can stay open for days, and "Today" must not go stale.
   const [, setReturns] = useState(0);
   useAppState({ onReturn: () => setReturns((count) => count + 1) });
+  const whenOff = useAppSelector((state) => state.visit.notificationsDenied) ? 'Off, as notifications are not allowed' : 'Off';
   const now = new Date();
 
   return (
@@ -43,7 +44,7 @@ function Glance(): ReactNode {
       <Row
         icon="notifications-outline"
         title="Reminders"
-        subtitle={reminder.enabled ? `Next: ${spellNextReminder(reminder, now)}` : 'Off'}
+        subtitle={reminder.enabled ? `Next: ${spellNextReminder(reminder, now)}` : whenOff}
         onPress={() => navigation.navigate('Reminders')}
       />
       {lastCall && (
