@@ -6,7 +6,7 @@ export const PHRASE_WARNING =
 
 /** Names that can only mean the family's secret, with their common misspellings. */
 const PLAIN_NAME =
-  '(?:pass[ -]?)?(?:phrase|phraze|pharse|phrse|prhase|frase|fraze|prase)s?|pass[ -]?(?:word|code)s?|passwd|pwd?|p/w|' +
+  '(?:pass[ -]?)?(?:phrase|phraze|pharse|phrse|prhase|frase|fraze|prase)s?|pas+[ -]?(?:word|wrod|wrd|code)s?|passwd|pwd?|p/w|' +
   "(?:safe|safety|code|secret|magic|special|family|security|verification|check|key|watch)(?:'s)?[ -]?(?:words?|phrases?)|" +
   '(?:our|family|safe|secret|code|pass) (?:phase|praise)';
 /** Names that often mean something else, so they count only when something is set against them. */
@@ -17,23 +17,29 @@ const SPELLED_OUT = new RegExp(
   `(?:${['phraseis', 'passwordis'].map((words) => [...words].join(' ?')).join('|')})(?![a-z])|(?:phrase|password)is[a-z]{3}`
 );
 const COPULA =
-  '(?:is|are|was|were|(?:will|would|shall|should|must) be|(?:has|have) (?:always )?been|remains|stays|becomes|equals|reads|goes|[a-z]+ed to)';
+  '(?:(?:was |is |has |has been )?(?:changed|updated|set) to|is|are|was|were|(?:will|would|shall|should|must) be|(?:has|have) (?:always )?been|remains|stays|becomes|equals|reads|goes)';
 const POINTER = `(?:(?:it|that|which|this|ours|they)(?:'s|'re| ${COPULA})|${COPULA}|'s|namely|called|like|i\\.?e\\.?|e\\.?g\\.?)(?![a-z])`;
-const OPENING_QUOTE = `["']`;
 
-const IS_HEADING = /(?:^|[.?!;] )\s?(?:(?:our|the|my|family|agreed|new|secret) )*$/;
-const IS_BEING_SET = /\b(?:chang|set|updat|switch)[a-z]* (?:[a-z]+ ){0,2}$/;
+// What comes before a name.
+const IS_HEADING = /(?:^|[.?!;] )\s?(?:(?:our|the|my|family|agreed|new|secret) )*$/; // Our family …
+const IS_BEING_SET = /\b(?:chang|set|updat|switch)[a-z]* (?:[a-z]+ ){0,2}$/; // we changed the …
+// otter is our …
+const NAMED_BEFORE =
+  /([^.?!,;:]*?)(?:(?: is| was| will be| as| -|[,.]? that's|[,.] that is) (?:now |still )?(?:our|the|my|your)(?: [a-z']+){0,2} | ?= ?(?:our |the )?)$/;
+
+// What comes after one.
 const IS_STATED = /^ is(?![a-z'])|^ ?=/;
 const IS_HINTED = /^\W*(?:it |which |that )?(?:(?:starts?|begins?|ends?|rhymes?) with|sounds like|(?:hint|clue) ?[:=-])/;
-const IS_QUOTED = new RegExp(`^(?:[^a-z0-9"'.?!]+${OPENING_QUOTE}|")\\s?[^\\s"'.,;:?!]`);
-const POINTS_TO = new RegExp(`^[^a-z0-9']*${POINTER}(.*)`);
+const IS_QUOTED = /^(?:[^a-z0-9"'.?!]+["']|")\s?[^\s"'.,;:?!]/; // "otter"
+const POINTS_TO = new RegExp(`^[^a-z0-9']*${POINTER}(.*)`); // …, it's otter
+// … we agreed is otter
 const POINTS_LATER = new RegExp(
   `^(?: (?!(?:if|when|because|even|unless|until|and|but|so|then) )[a-z0-9']+){1,7}?(?:[,:;]? ${POINTER}|:| ?=)(.*)`
 );
-const PUNCTUATED = /^ ?(?:\.{2,}|[-,:;?=/\\|>()[\]{}<#+\u2022-\u2bff]+)(.*)/;
-const QUOTED_NEARBY = /^[^.?!"]{0,40}?\s["']([^"'.?!]+)["']/;
-const NAMED_BEFORE =
-  /([^.?!,;:]*?)(?:(?: is| was| will be| as| -|[,.]? that's|[,.] that is) (?:now |still )?(?:our|the|my|your)(?: [a-z']+){0,2} | ?= ?(?:our |the )?)$/;
+const PUNCTUATED = /^ ?(?:\.{2,}|[-,:;?=/\\|>()[\]{}<#+\u2022-\u2bff]+)(.*)/; // …: otter
+const QUOTED_NEARBY = /^(?:[.?!]|[^.?!"]{0,40}?)\s["']([^"'.?!]+)["']/; // … and expect "otter"
+
+// Anywhere in a text that has a plain name: they should say otter.
 const EXPECTED_REPLY = /\b(?:say|(?:answer|reply)(?: with| ?:)|expect|we (?:chose|picked|use|agreed on))(?![a-z])(?=(.{0,80}))/g;
 
 const normalise = (text: string): string =>
@@ -89,13 +95,14 @@ const opensWithSecret = (words: string[]): boolean => looksLikeSecret(words.slic
 
 function revealsAfter(before: string, name: string, after: string, isPlainName: boolean): boolean {
   const runOn = /^ ?[^\s!-/:-@]/.test(after) ? openingClause(IS_BEING_SET.test(before) ? after.replace(/^ to /, '') : after) : [];
-  const pointedTo = POINTS_TO.exec(after)?.[1] ?? (isPlainName ? POINTS_LATER.exec(after)?.[1] : undefined);
+  const isWord = /words?$/.test(name);
+  const pointedTo = POINTS_TO.exec(after)?.[1] ?? (isPlainName || isWord ? POINTS_LATER.exec(after)?.[1] : undefined);
   if (pointedTo !== undefined && looksLikeSecret(openingClause(pointedTo))) return true;
   const punctuated = PUNCTUATED.exec(after)?.[1];
   // A comma usually just carries the sentence on, so there the very next word has to be odd.
   const isSecret = after.startsWith(',') ? opensWithSecret : looksLikeSecret;
   if (punctuated !== undefined && isSecret(openingClause(punctuated))) return true;
-  if (!isPlainName) return /^ ?\d{4}/.test(after) || (name.endsWith('word') && opensWithSecret(runOn));
+  if (!isPlainName) return /^ ?\d{4}/.test(after) || (isWord && opensWithSecret(runOn));
 
   if (IS_STATED.test(after) || IS_HINTED.test(after) || IS_QUOTED.test(after)) return true;
   if (isNotAdvice(QUOTED_NEARBY.exec(after)?.[1] ?? '') || opensWithSecret(runOn)) return true;
