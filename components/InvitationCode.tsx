@@ -8,7 +8,7 @@ import { Notice } from './Notice';
 const MOST_BYTES = 2953;
 
 export function InvitationCode({ text }: { text: string }): ReactNode {
-  const size = Math.min(useWindowDimensions().width - 32, 480);
+  const size = Math.min(useWindowDimensions().width - 36, 480);
   if (new TextEncoder().encode(text).length > MOST_BYTES) {
     return <Notice kind="news" tone="caution" text="Your plan is too long for a QR code. Use Share instead." />;
   }

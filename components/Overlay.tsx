@@ -33,7 +33,7 @@ export function Overlay({ title, placement, onClose, children }: Props): ReactNo
           <View className={`flex-1 items-center ${outer}`}>
             <View
               onAccessibilityEscape={onClose}
-              className={`w-full shrink bg-panel ${panel}`}
+              className={`w-full shrink border border-rule bg-panel ${panel}`}
               style={{ paddingBottom: placement === 'dialog' ? 0 : insets.bottom }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">

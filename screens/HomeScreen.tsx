@@ -53,9 +53,9 @@ export function HomeScreen(): ReactNode {
       <View className="gap-3">
         {!isCramped && readiness}
         <SuspiciousCallButton onPress={() => navigation.navigate('CallMode')} />
-        {isCramped && readiness}
       </View>
       <HomeNotices />
+      {isCramped && readiness}
       {gaps.length > 0 && (
         <Section>
           {gaps.map((gap) => (

@@ -22,7 +22,7 @@ export function HomeNotices(): ReactNode {
   return (
     <>
       {callWasDoubtful && (
-        <Notice kind="answer" tone="accent" title="You were right to stop" text="Send nothing, and tell someone you trust.">
+        <Notice kind="news" tone="accent" title="You were right to stop" text="Send nothing, and tell someone you trust.">
           <Button label={ALREADY_PAID_TITLE} onPress={() => navigation.navigate('AlreadyPaid')} />
           {dismiss({ callWasDoubtful: false })}
         </Notice>
