@@ -15,8 +15,6 @@ export type ButtonLook = keyof typeof LOOKS;
 
 interface Props {
   label: string;
-  /** A fuller name for screen readers, where the label alone would be unclear. */
-  spokenLabel?: string;
   onPress(): void;
   look?: ButtonLook;
   icon?: IconName;
@@ -24,12 +22,12 @@ interface Props {
   className?: string;
 }
 
-export function Button({ label, spokenLabel = label, look = 'filled', icon, className = '', ...rest }: Props): ReactNode {
+export function Button({ label, look = 'filled', icon, className = '', ...rest }: Props): ReactNode {
   const { box, tone } = LOOKS[look];
   const isCramped = useIsCramped();
   return (
     <Tappable
-      label={spokenLabel}
+      label={label}
       className={`min-h-14 max-w-full flex-row items-center justify-center gap-2 rounded-xl border px-3 py-2 ${box} ${className}`}
       {...rest}
     >

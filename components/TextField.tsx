@@ -7,7 +7,7 @@ import { FieldFrame, type FieldFrameProps, inputBox } from './FieldFrame';
 
 cssInterop(TextInput, { className: 'style' });
 
-interface Props extends FieldFrameProps, Pick<TextInputProps, 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'onBlur'> {
+interface Props extends FieldFrameProps, Pick<TextInputProps, 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect'> {
   value: string;
   onChange(value: string): void;
   /** Shows a count when near. It never stops typing, so that pasted text is not cut. */

@@ -1,14 +1,13 @@
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { AppText } from '../components/AppText';
 import { Button, type ButtonLook } from '../components/Button';
-import type { IconName } from '../components/Icon';
 import { Overlay } from '../components/Overlay';
 
 interface Question<Value> {
   title: string;
   message?: string;
   placement?: 'dialog' | 'sheet';
-  choices: { label: string; value: Value; look?: ButtonLook; icon?: IconName }[];
+  choices: { label: string; value: Value; look?: ButtonLook }[];
   dismissLabel: string;
 }
 
@@ -18,6 +17,18 @@ type Ask = <Value>(question: Question<Value>) => Promise<Value | undefined>;
 const AskContext = createContext<Ask>(async () => undefined);
 
 export const useAsk = (): Ask => useContext(AskContext);
+
+/** Asks before something that cannot be undone. */
+export function useConfirm(): (question: {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  dismissLabel?: string;
+}) => Promise<boolean> {
+  const ask = useAsk();
+  return async ({ confirmLabel, dismissLabel = 'Cancel', ...words }) =>
+    (await ask({ ...words, choices: [{ label: confirmLabel, value: true, look: 'danger' }], dismissLabel })) ?? false;
+}
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [question, setQuestion] = useState<Question<unknown> | null>(null);
@@ -43,8 +54,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       {question && (
         <Overlay title={question.title} placement={question.placement ?? 'dialog'} onClose={() => answer()}>
           {question.message && <AppText tone="muted">{question.message}</AppText>}
-          {question.choices.map(({ label, value, look = 'tinted', icon }) => (
-            <Button key={label} label={label} look={look} icon={icon} onPress={() => answer(value)} />
+          {question.choices.map(({ label, value, look = 'tinted' }) => (
+            <Button key={label} label={label} look={look} onPress={() => answer(value)} />
           ))}
           <Button label={question.dismissLabel} look="plain" onPress={() => answer()} />
         </Overlay>

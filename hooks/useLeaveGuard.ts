@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useAsk } from '../contexts/DialogContext';
+import { useConfirm } from '../contexts/DialogContext';
 
 interface Guard {
   active: boolean;
@@ -14,12 +14,12 @@ interface Guard {
 /** Asks before the screen is left by any route. Gives a way to go back without being asked. */
 export function useLeaveGuard({ active, title, message, leaveLabel, stayLabel, onLeave }: Guard): () => void {
   const navigation = useNavigation();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const isReleased = useRef(false);
 
   usePreventRemove(active, async ({ data }) => {
     if (!isReleased.current) {
-      if (!(await ask({ title, message, choices: [{ label: leaveLabel, value: true, look: 'danger' }], dismissLabel: stayLabel }))) return;
+      if (!(await confirm({ title, message, confirmLabel: leaveLabel, dismissLabel: stayLabel }))) return;
       onLeave?.();
     }
     navigation.dispatch(data.action);

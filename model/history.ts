@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { type CallLog, callLogSchema, type PracticeSession, type Summary, sessionSchema, summarySchema } from './records';
+import { type CallLog, callLogSchema, type PracticeSession, type Summary, sessionSchema, summarySchema, wholeNumber } from './records';
 import { fieldOf, keepValid } from './salvage';
 
 const RECORDS_PER_PAGE = 50;
@@ -10,7 +10,7 @@ export const pageSchema = v.object({ sessions: v.array(sessionSchema), calls: v.
 export const historySchema = v.object({
   ...pageSchema.entries,
   earlier: summarySchema,
-  pageCount: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  pageCount: wholeNumber(0),
 });
 
 export type HistoryPage = v.InferOutput<typeof pageSchema>;

@@ -11,7 +11,8 @@ const text = (least: number, most: number) =>
     v.string(),
     v.check((value) => value.length >= least && countCharacters(value) <= most)
   );
-const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) => v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
+export const wholeNumber = (least: number, most = Number.MAX_SAFE_INTEGER) =>
+  v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
 const id = v.pipe(v.string(), v.nonEmpty());
 const instant = v.pipe(v.string(), v.isoTimestamp());
 

@@ -8,7 +8,7 @@ import { Section } from '../components/Section';
 import { TextField } from '../components/TextField';
 import { PHRASE_HINT } from '../content/guidance';
 import { useDevice } from '../contexts/DeviceContext';
-import { useAsk } from '../contexts/DialogContext';
+import { useConfirm } from '../contexts/DialogContext';
 import { useContactImport } from '../hooks/useContactImport';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { draftFromContact, newContactDraft } from '../model/contactForm';
@@ -25,7 +25,7 @@ export function ContactScreen({ route: { params } }: StaticScreenProps<ContactPa
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { phone } = useDevice();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const contacts = useAppSelector(selectContacts);
   const [existing] = useState(() => contacts.find(({ id }) => id === params?.id));
   const form = useDraftForm(
@@ -37,8 +37,7 @@ export function ContactScreen({ route: { params } }: StaticScreenProps<ContactPa
   const number = useMemo(() => readCallbackNumber(draft.phone, draft.region), [draft.phone, draft.region]);
 
   async function confirmDelete({ id, name }: TrustedContact): Promise<void> {
-    const choices = [{ label: 'Delete contact', value: true, look: 'danger' as const }];
-    if (!(await ask({ title: `Delete ${name}?`, message: 'They will no longer show in Call Mode.', choices, dismissLabel: 'Cancel' })))
+    if (!(await confirm({ title: `Delete ${name}?`, message: 'They will no longer show in Call Mode.', confirmLabel: 'Delete contact' })))
       return;
     await form.finishWith(async () => ((await dispatch(removeContact(id))) ? 'saved' : 'notSaved'));
   }

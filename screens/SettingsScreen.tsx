@@ -6,7 +6,7 @@ import { RadioGroup } from '../components/RadioGroup';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { RowGroup, Section } from '../components/Section';
-import { useAsk } from '../contexts/DialogContext';
+import { useConfirm } from '../contexts/DialogContext';
 import type { AppSettings } from '../model/records';
 import { eraseEverything } from '../store/erase';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -23,7 +23,7 @@ const APPEARANCES = [
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const { appearance } = useAppSelector(selectSettings);
   const [failed, setFailed] = useState<'appearance' | 'erase' | null>(null);
 
@@ -33,12 +33,11 @@ export function SettingsScreen(): ReactNode {
 
   async function confirmErase(): Promise<void> {
     setFailed(null);
-    const confirmed = await ask({
+    const confirmed = await confirm({
       title: 'Delete all data?',
       message:
         'Your plan, contacts, scores, call history and reminder will be removed. This cannot be undone. The Family Kit can be restored.',
-      choices: [{ label: 'Delete everything', value: true, look: 'danger' }],
-      dismissLabel: 'Cancel',
+      confirmLabel: 'Delete everything',
     });
     if (confirmed && !(await dispatch(eraseEverything()))) setFailed('erase');
   }

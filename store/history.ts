@@ -47,7 +47,7 @@ export const changeHistory =
     queues.history(async () => {
       if (!selectHasStarted(getState())) return false;
       try {
-        const { value, damagedText } = await changeShelf(storage, historyShelf(storage), async (stored) => {
+        const reading = await changeShelf(storage, historyShelf(storage), async (stored) => {
           const changed = change(stored);
           const split = splitOffPage(changed);
           if (!split) return changed;
@@ -55,7 +55,7 @@ export const changeHistory =
           await changeShelf(storage, pageShelf(stored.pageCount), () => split.page);
           return split.rest;
         });
-        dispatch(historySlice.actions.read({ value, wasDamaged: damagedText !== null }));
+        dispatch(historySlice.actions.read(reading));
         return true;
       } catch {
         return false;

@@ -21,14 +21,14 @@ export const changeHousehold =
       // After Delete all data, this is what stops a late write from bringing anything back.
       if (!selectHasStarted(getState())) return false;
       try {
-        const { value, damagedText } = await changeShelf(device.storage, householdShelf, (stored) =>
+        const reading = await changeShelf(device.storage, householdShelf, (stored) =>
           change(
             stored.settings.onboarded
               ? stored
               : { ...stored, settings: { ...stored.settings, onboarded: true, locale: device.phone.locale() } }
           )
         );
-        dispatch(householdSlice.actions.read({ value, wasDamaged: damagedText !== null }));
+        dispatch(householdSlice.actions.read(reading));
         return true;
       } catch {
         return false;

@@ -3,14 +3,14 @@ import type { Thunk } from './appStore';
 import { removeLeftovers } from './erase';
 import { changeHistory, historyShelf } from './history';
 import { changeHousehold, householdShelf } from './household';
-import { NewerFormatError, readShelf, type Shelf, setAside } from './shelf';
+import { NewerFormatError, type Reading, readShelf, type Shelf, setAside } from './shelf';
 import { historySlice, householdSlice } from './slices';
 
 /** After this long the default guidance is shown, while the read goes on. */
 const PATIENCE_MS = 3000;
 
 interface StoredActions<Value> {
-  read(payload: { value: Value; wasDamaged: boolean }): { type: string };
+  read(reading: Reading<Value>): { type: string };
   notRead(why: 'unreadable' | 'newer'): { type: string };
 }
 
@@ -20,7 +20,7 @@ const load =
     const patience = setTimeout(() => dispatch(actions.notRead('unreadable')), PATIENCE_MS);
     try {
       const { value, damagedText } = await readShelf(device.storage, shelf);
-      dispatch(actions.read({ value, wasDamaged: damagedText !== null }));
+      dispatch(actions.read({ value, damagedText }));
       // If this fails the original stays where it is, and every write tries again first.
       if (damagedText !== null) await setAside(device.storage, damagedText).catch(() => {});
       return value;

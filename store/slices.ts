@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_HISTORY, type History } from '../model/history';
 import { EMPTY_HOUSEHOLD, type Household } from '../model/household';
+import type { Reading } from './shelf';
 
 export type ReadStatus = 'loading' | 'ready' | 'unreadable' | 'newer';
 
@@ -19,10 +20,10 @@ const storedSlice = <Value>(name: string, empty: Value) =>
     name,
     initialState: { status: 'loading', value: empty, wasDamaged: false } as Stored<Value>,
     reducers: {
-      read: (state, { payload }: PayloadAction<{ value: Value; wasDamaged: boolean }>): Stored<Value> => ({
+      read: (state, { payload }: PayloadAction<Reading<Value>>): Stored<Value> => ({
         status: 'ready',
         value: payload.value,
-        wasDamaged: state.wasDamaged || payload.wasDamaged,
+        wasDamaged: state.wasDamaged || payload.damagedText !== null,
       }),
       notRead(state, { payload }: PayloadAction<'unreadable' | 'newer'>) {
         if (state.status !== 'ready') state.status = payload;
